@@ -1,0 +1,37 @@
+export const absences = {
+  title: ['Absences', 'Poissaolot'],
+  add: ['Add absence', 'Lisää poissaolo'],
+  formTitle: ['New absence', 'Uusi poissaolo'],
+  type: ['Type', 'Laji'],
+  types: {
+    vacation: ['Annual leave', 'Vuosiloma'],
+    sick: ['Sick leave', 'Sairauspoissaolo'],
+    unpaid: ['Unpaid leave', 'Palkaton vapaa'],
+    other: ['Other absence', 'Muu poissaolo'],
+  },
+  statuses: {
+    submitted: ['Requested', 'Odottaa'],
+    approved: ['Approved', 'Hyväksytty'],
+    rejected: ['Rejected', 'Hylätty'],
+    withdrawn: ['Withdrawn', 'Peruttu'],
+  },
+  fromDate: ['First day', 'Ensimmäinen päivä'],
+  toDate: ['Last day', 'Viimeinen päivä'],
+  note: ['Note', 'Lisätieto'],
+  noDiagnosis: [
+    'Do not write a diagnosis or symptoms here.',
+    'Älä kirjoita tähän diagnoosia tai oireita.',
+  ],
+  send: ['Send request', 'Lähetä'],
+  sent: ['Absence saved', 'Poissaolo tallennettu'],
+  withdraw: ['Withdraw', 'Peru'],
+  withdrawQuestion: ['Withdraw this absence?', 'Perutaanko poissaolo?'],
+  reject: ['Reject', 'Hylkää'],
+  rejectTitle: ['Reject the absence', 'Hylkää poissaolo'],
+  comment: ['Comment (optional)', 'Kommentti (valinnainen)'],
+  emptyTitle: ['No absences yet', 'Ei vielä poissaoloja'],
+  emptyText: [
+    'Add annual leave, sick leave or another absence for approval.',
+    'Lisää loma, sairauspoissaolo tai muu poissaolo hyväksyttäväksi.',
+  ],
+} as const;
