@@ -1,6 +1,6 @@
 import { type } from 'arktype';
-import { checkPeriod, date, id, input, note } from '../actions/fields.ts';
-import { limits } from '../actions/limits.ts';
+import { date, id, input, note } from '../actions/fields.ts';
+import { checkPeriod, limits } from '../actions/limits.ts';
 import { absenceTypes } from './absence.ts';
 
 const decision = input.merge({ id, 'comment?': note });

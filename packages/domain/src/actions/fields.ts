@@ -1,7 +1,7 @@
 import { type ArkError, type Traversal, type, type Type } from 'arktype';
-import { daysBetween, isLocalDate, type Period, weekdayOf } from '../time/date.ts';
+import { isLocalDate, type Period, weekdayOf } from '../time/date.ts';
 import { toInstant } from '../time/instant.ts';
-import { limits } from './limits.ts';
+import { checkPeriod, limits } from './limits.ts';
 import { type FieldProblem, fieldProblems, type FieldProblems, Refusal } from './refusal.ts';
 
 // The building blocks of every input schema.
@@ -60,11 +60,6 @@ export const page = input.merge({
   'limit?': type('string.integer.parse').to(type('number >= 1').atMost(limits.pageSize)),
   'after?': id,
 });
-
-export function checkPeriod(from: string, to: string, longestDays: number): FieldProblem | null {
-  if (to < from) return 'before_start';
-  return daysBetween(from, to) < longestDays ? null : 'too_big';
-}
 
 export const period = { from: date, to: date };
 

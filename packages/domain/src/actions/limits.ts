@@ -1,3 +1,6 @@
+import { daysBetween } from '../time/date.ts';
+import type { FieldProblem } from './refusal.ts';
+
 /** What one request may hold. Each is well above real use. */
 export const limits = {
   nameLength: 200,
@@ -12,3 +15,8 @@ export const limits = {
   pageSize: 1000,
   defaultPageSize: 100,
 } as const;
+
+export function checkPeriod(from: string, to: string, longestDays: number): FieldProblem | null {
+  if (to < from) return 'before_start';
+  return daysBetween(from, to) < longestDays ? null : 'too_big';
+}

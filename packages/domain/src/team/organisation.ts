@@ -1,3 +1,5 @@
+import type { Instant } from '../time/instant.ts';
+
 export const tiers = ['simple', 'full'] as const;
 export type Tier = (typeof tiers)[number];
 
@@ -15,6 +17,7 @@ export interface Organisation {
   requireLocation: boolean;
   /** Why punches take a position. Staff see it, and location cannot be required without it. */
   locationPurpose: string;
+  createdAt: Instant;
 }
 
 export interface WorkType {

@@ -25,6 +25,8 @@ export interface TimesheetDay {
   holiday: Holiday | null;
   clocksChange: boolean;
   minutes: Minutes;
+  /** The part of the day's work that belongs to an entry begun before midnight. */
+  carriedMinutes: number;
   /** What a requested or approved absence is worth on this day. */
   absenceMinutes: number;
 }
@@ -68,6 +70,7 @@ export function timesheetOf(person: PersonTime, monday: LocalDate, calendar: Cal
   const around = timesheetPeriod(monday);
   const nearby = person.entries.filter((entry) => isWithin(calendar.dateOf(entry.start), around));
   const pieces = countHours(nearby, user.contracts, calendar);
+  const carried = pieces.filter(({ entry, date }) => calendar.dateOf(entry.start) !== date);
   const entries = entriesOfWeek(nearby, monday, calendar).sort(byStart);
   const absences = person.absences.filter(
     (absence) => absence.status !== 'withdrawn' && periodsOverlap(periodOf(absence), week),
@@ -88,6 +91,7 @@ export function timesheetOf(person: PersonTime, monday: LocalDate, calendar: Cal
       holiday: calendar.day(date).holiday,
       clocksChange: changesClocks(calendar.day(date)),
       minutes: totalOf(pieces, { from: date, to: date }),
+      carriedMinutes: totalOf(carried, { from: date, to: date }).worked,
       absenceMinutes: isAway(date) ? absenceMinutesOn(date, user.contracts) : 0,
     })),
     entries: entries.map((entry) => ({
