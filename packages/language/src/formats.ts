@@ -40,6 +40,8 @@ export interface Formats {
   moment: (instant: Instant) => string;
   /** `6.1.2027 07:30` */
   timestamp: (instant: Instant) => string;
+  /** `60,16990° N, 24,93840° E` */
+  coordinates: (lat: number, lon: number) => string;
 }
 
 const styles = {
@@ -67,6 +69,7 @@ export function formatsFor(language: Language, timezone: string): Formats {
   const hours = numbers({ minimumFractionDigits: 1, maximumFractionDigits: 2 });
   const euros = numbers({ style: 'currency', currency: 'EUR' });
   const plain = numbers({ minimumFractionDigits: 2, useGrouping: false });
+  const degrees = numbers({ minimumFractionDigits: 5 });
   const dateAs = (pattern: string) => (date: LocalDate) =>
     DateTime.fromISO(date, { zone: 'utc', locale: style.locale }).toFormat(pattern);
   const twoDigits = (value: number): string => String(value).padStart(2, '0');
@@ -91,6 +94,8 @@ export function formatsFor(language: Language, timezone: string): Formats {
       const sameYear = from.slice(0, 4) === to.slice(0, 4);
       return `${dateAs(sameYear ? style.dayAndMonth : style.date)(from)}–${format.date(to)}`;
     },
+    coordinates: (lat, lon) =>
+      `${degrees.format(Math.abs(lat))}° ${lat < 0 ? 'S' : 'N'}, ${degrees.format(Math.abs(lon))}° ${lon < 0 ? 'W' : 'E'}`,
     moment: (instant) => `${format.day(calendar.dateOf(instant))} ${format.time(instant)}`,
     timestamp: (instant) => `${format.date(calendar.dateOf(instant))} ${format.time(instant)}`,
   };

@@ -17,6 +17,7 @@ export const absences = {
   },
   fromDate: ['First day', 'Ensimmäinen päivä'],
   toDate: ['Last day', 'Viimeinen päivä'],
+  oneDay: ['Empty for one day.', 'Tyhjä, jos vain yksi päivä.'],
   note: ['Note', 'Lisätieto'],
   noDiagnosis: [
     'Do not write a diagnosis or symptoms here.',

@@ -50,7 +50,10 @@ export const auth = {
   create: ['Create an organisation', 'Luo yritystili'],
   organisationName: ['Organisation’s name', 'Yrityksen nimi'],
   industry: ['Industry', 'Toimiala'],
-  industryHint: ['Starts you with: {{workTypes}}.', 'Valmiit työlajit: {{workTypes}}.'],
+  industryHint: [
+    'Work types to start with: {{workTypes}}. A place of work is called “{{site}}”.',
+    'Valmiit työlajit: {{workTypes}}. Työskentelypaikan nimitys on ”{{site}}”.',
+  ],
   haveInvite: ['I have an invite code', 'Minulla on kutsukoodi'],
   joinTitle: ['Accept an invite', 'Hyväksy kutsu'],
   inviteCode: ['Invite code', 'Kutsukoodi'],

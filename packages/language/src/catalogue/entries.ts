@@ -64,10 +64,10 @@ export const entry = {
   otherBreakMinutes: ['Other breaks (min)', 'Muut tauot (min)'],
   breakStart: ['Break start', 'Tauon alku'],
   breakEnd: ['Break end', 'Tauon loppu'],
-  addBreak: ['Add a break with times', 'Lisää tauko kellonajoin'],
+  addBreak: ['Break times', 'Tauon ajat'],
   removeBreak: ['Remove the break', 'Poista tauko'],
   breaks: ['Breaks', 'Tauot'],
-  breakLength: ['{{minutes}} min break', 'tauko {{minutes}} min'],
+  breakLength: ['{{minutes}}\u00A0min break', 'tauko {{minutes}}\u00A0min'],
   workType: ['Work type', 'Työlaji'],
   customerId: ['Customer', 'Asiakas'],
   note: ['Note', 'Lisätieto'],
@@ -103,7 +103,14 @@ export const history = {
   offline: ['The history shows when you are online.', 'Historia näkyy, kun yhteys toimii.'],
   reason: ['Reason: {{reason}}', 'Perustelu: {{reason}}'],
   lost: ['Not applied: {{values}}', 'Ei tullut voimaan: {{values}}'],
-  lostTitle: ['Changes that did not take effect', 'Muutokset, jotka eivät tulleet voimaan'],
+  yoursLost: [
+    'Your change of {{at}} did not take effect.',
+    'Muutoksesi ({{at}}) ei jäänyt voimaan.',
+  ],
+  othersLost: [
+    'Someone else’s change of {{at}} did not take effect.',
+    'Toisen käyttäjän muutos ({{at}}) ei jäänyt voimaan.',
+  ],
   standing: ['In force: {{values}}', 'Voimassa: {{values}}'],
   position: {
     in: ['Position at clock-in', 'Sijainti sisään leimattaessa'],

@@ -14,6 +14,8 @@ export const common = {
   loading: ['Loading', 'Ladataan'],
   search: ['Search', 'Hae'],
   noMatches: ['Nothing matches.', 'Ei osumia.'],
+  searchForMore: ['Search to find the rest.', 'Loput löydät hakemalla.'],
+  showMore: ['Show more', 'Näytä lisää'],
   none: ['None', 'Ei valittu'],
   all: ['All', 'Kaikki'],
   yes: ['Yes', 'Kyllä'],
@@ -60,6 +62,11 @@ export const reports = {
   to: ['To', 'Päättyen'],
   pdf: ['Download PDF', 'Lataa PDF'],
   csv: ['Download CSV', 'Lataa CSV'],
+  unsent: [
+    'Changes that wait on this device are not in the record yet.',
+    'Laitteella odottavat muutokset eivät ole vielä mukana kirjanpidossa.',
+  ],
+  tooLong: ['A record covers ten years at most.', 'Jakso voi olla enintään kymmenen vuotta.'],
   print: ['Print', 'Tulosta'],
   chart: ['Hours over the period', 'Tunnit jakson aikana'],
   emptyText: [
@@ -86,6 +93,7 @@ export const sync = {
     'The server did not answer properly. Your changes are kept on this device.',
     'Palvelin ei vastannut kunnolla. Muutoksesi ovat tallessa tällä laitteella.',
   ],
+  offline: ['No connection to the server.', 'Palvelimeen ei saada yhteyttä.'],
   queue: ['Waiting', 'Odottavat muutokset'],
   refused: ['Not applied', 'Eivät tulleet voimaan'],
   refusedCount_one: [

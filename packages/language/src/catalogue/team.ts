@@ -6,6 +6,8 @@ export const role = {
 
 export const tier = {
   title: ['Tier', 'Versio'],
+  inUse: ['The organisation’s tier', 'Yrityksen versio'],
+  change: ['Change tier', 'Vaihda versiota'],
   simple: ['Simple', 'Kevyt'],
   full: ['Full', 'Laaja'],
   simpleText: [
@@ -52,11 +54,15 @@ export const team = {
   ],
   name: ['Name', 'Nimi'],
   role: ['Role', 'Rooli'],
+  roleHint: [
+    'A manager sees everyone’s hours and wages, and approves them.',
+    'Esihenkilö näkee kaikkien tunnit ja palkat ja hyväksyy tunnit.',
+  ],
   wage: ['Hourly wage', 'Tuntipalkka'],
   wageField: ['Hourly wage (€)', 'Tuntipalkka (€)'],
   contract: ['Contract hours', 'Sopimustunnit'],
   weeklyHours: ['Hours a week', 'Tuntia viikossa'],
-  dailyHours: ['Hours a day (optional)', 'Tuntia päivässä (valinnainen)'],
+  dailyHours: ['Hours a day, if agreed', 'Päivässä, jos sovittu'],
   perWeek: ['{{hours}} a week', '{{hours}} viikossa'],
   perDay: ['{{hours}} a day', '{{hours}} päivässä'],
   validFrom: ['Valid from', 'Voimassa alkaen'],

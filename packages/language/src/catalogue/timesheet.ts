@@ -31,6 +31,8 @@ export const home = {
     'Viikko {{week}} palautettiin korjattavaksi.',
   ],
   weekUnsent: ['Week {{week}} has not been submitted.', 'Viikko {{week}} on lähettämättä.'],
+  waiting_one: ['{{count}} thing waits for your decision', '{{count}} asia odottaa päätöstäsi'],
+  waiting_other: ['{{count}} things wait for your decision', '{{count}} asiaa odottaa päätöstäsi'],
   openWeek: ['Open the week', 'Avaa viikko'],
   steps: {
     title: ['Get started', 'Näin pääset alkuun'],
@@ -47,6 +49,7 @@ export const timesheet = {
   previous: ['Previous week', 'Edellinen viikko'],
   next: ['Next week', 'Seuraava viikko'],
   choose: ['Choose a week', 'Valitse viikko'],
+  add: ['Add', 'Lisää'],
   ofContract: ['Contract {{hours}}', 'Sopimus {{hours}}'],
   awayHours: ['away {{hours}}', 'poissa {{hours}}'],
   chart: ['Hours by day', 'Tunnit päivittäin'],

@@ -8,12 +8,13 @@ export const hours = {
   daily50: ['Daily overtime 50\u00A0%', 'Vrk-ylityö 50\u00A0%'],
   daily100: ['Daily overtime 100\u00A0%', 'Vrk-ylityö 100\u00A0%'],
   weekly50: ['Weekly overtime 50\u00A0%', 'Viikkoylityö 50\u00A0%'],
+  plain: ['Not overtime', 'Muu työaika'],
   overtime: ['Overtime', 'Ylityö'],
   evening: ['Evening', 'Iltatyö'],
   night: ['Night', 'Yötyö'],
   sunday: ['Sunday', 'Sunnuntaityö'],
   emergency: ['Emergency work', 'Hätätyö'],
-} as const satisfies Record<MinuteKind | 'overtime' | 'emergency', Message>;
+} as const satisfies Record<MinuteKind | 'plain' | 'overtime' | 'emergency', Message>;
 
 export const warning = {
   break: [

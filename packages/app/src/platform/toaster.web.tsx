@@ -1,0 +1,6 @@
+import { Toaster as WebToaster } from 'burnt/web';
+import type { ReactNode } from 'react';
+
+export function Toaster(): ReactNode {
+  return <WebToaster position="top-center" theme="system" />;
+}

@@ -1,0 +1,12 @@
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+
+/** Calls back when the network returns or the app comes to the front. Returns the way to stop. */
+export function onWake(listener: () => void): () => void {
+  const network = addNetworkStateListener(({ isConnected }) => isConnected && listener());
+  const app = AppState.addEventListener('change', (state) => state === 'active' && listener());
+  return () => {
+    network.remove();
+    app.remove();
+  };
+}

@@ -1,0 +1,3 @@
+import './jitless.ts';
+
+export { actionInputs, validate } from '@worktime/domain/schemas';
