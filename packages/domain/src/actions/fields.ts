@@ -6,8 +6,8 @@ import { type FieldProblem, fieldProblems, type FieldProblems, Refusal } from '.
 
 // The building blocks of every input schema.
 
-/** Unknown keys are dropped, so no input can set a field such as `status`. */
-export const input = type({ '+': 'delete' });
+/** The base of an input. `validate` drops the keys that it does not name. */
+export const input = type({});
 
 export const id = type('string.uuid').pipe((text) => text.toLowerCase());
 
@@ -68,13 +68,25 @@ export function isReportable({ from, to }: Period, check: Traversal): boolean {
   return !problem || check.reject({ path: ['to'], message: problem });
 }
 
+const trimmingSchemas = new WeakMap<Type, Type>();
+
+/**
+ * Drops unknown keys at every depth, so no input can set a field such as `status`. It is applied
+ * to the finished schema, because `merge` forgets this rule.
+ */
+function trimming(schema: Type): Type {
+  const trimmer = trimmingSchemas.get(schema) ?? schema.onDeepUndeclaredKey('delete');
+  trimmingSchemas.set(schema, trimmer);
+  return trimmer;
+}
+
 /** The validated input, or a refusal that names each field at fault and never echoes a value. */
 export function validate<Schema extends Type>(
   schema: Schema,
   value: unknown,
 ): Schema['infer'] | Refusal {
   if (Array.isArray(value)) return new Refusal('invalid');
-  const result: unknown = schema(value);
+  const result: unknown = trimming(schema)(value);
   if (!(result instanceof type.errors)) return result;
   const fields: FieldProblems = {};
   for (const error of result) fields[error.path.join('.') || 'body'] = problemOf(error);

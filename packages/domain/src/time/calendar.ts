@@ -72,10 +72,10 @@ export class Calendar {
     return local.hour * HOUR + local.minute;
   }
 
-  /** The moment when the wall clock first reaches `time` on that day. */
+  /** When the wall clock first shows `time` on that day. A skipped time moves on with the clocks. */
   minuteAt(day: Day, time: ClockTime): Minute {
     if (!changesClocks(day)) return day.start + time;
-    return time === DAY ? day.end : this.#local(day.date, time).toMillis() / MINUTE_MS;
+    return time === DAY ? day.end : this.#firstMinute(day.date, time);
   }
 
   /** Every moment when the wall clock shows `time`: none in spring's gap, two in autumn's fold. */
@@ -86,6 +86,12 @@ export class Calendar {
       .getPossibleOffsets()
       .map((reading) => toInstant(reading.toMillis()))
       .sort();
+  }
+
+  /** Left to itself, luxon reads a repeated time by the season in which it is asked. */
+  #firstMinute(date: LocalDate, time: ClockTime): Minute {
+    const readings = this.#local(date, time).getPossibleOffsets();
+    return Math.min(...readings.map((reading) => reading.toMillis())) / MINUTE_MS;
   }
 
   #local(date: LocalDate, time: ClockTime): DateTime {
@@ -102,8 +108,8 @@ export class Calendar {
       monday: mondayOf(date),
       weekday: weekdayOf(date),
       holiday: holidaysOf(Number(date.slice(0, 4))).get(date) ?? null,
-      start: this.#local(date, 0).toMillis() / MINUTE_MS,
-      end: this.#local(addDays(date, 1), 0).toMillis() / MINUTE_MS,
+      start: this.#firstMinute(date, 0),
+      end: this.#firstMinute(addDays(date, 1), 0),
     };
     this.#days.set(daysSince1970, day);
     return day;

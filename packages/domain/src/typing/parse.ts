@@ -14,7 +14,7 @@ export function parseClockTime(text: string): ClockTime | null {
 
 /** `6.1.2027`, `6.1.27`, `6/1/2027`, `2027-01-06`, or `6.1.` in the year that puts it nearest. */
 export function parseDate(text: string, today: LocalDate): LocalDate | null {
-  const typed = text.replaceAll(/\s/g, '');
+  const typed = text.trim().replaceAll(/\s*([./,])\s*/g, '$1');
   if (isLocalDate(typed)) return typed;
   const match = /^(\d{1,2})[./,](\d{1,2})(?:[./,](\d\d|\d{4})?)?$/.exec(typed);
   if (!match) return null;
@@ -31,7 +31,9 @@ export function parseDate(text: string, today: LocalDate): LocalDate | null {
 
 /** `18,5`, `18.50 €` or `1 200`, in hundredths. Digits are read as text, so no float is rounded. */
 export function parseHundredths(text: string): number | null {
-  const match = /^(\d{1,9})(?:[.,](\d{0,2}))?$/.exec(text.replaceAll(/[\s€]/g, ''));
+  // A space only parts thousands: `18 50` is a slip, and must not become a wage of 1850.
+  const typed = text.replaceAll(/^\s*€|€\s*$|\s(?=\d{3}\b)/g, '').trim();
+  const match = /^(\d{1,9})(?:[.,](\d{0,2}))?$/.exec(typed);
   return match && Number(match[1]) * 100 + Number((match[2] ?? '').padEnd(2, '0'));
 }
 
@@ -40,7 +42,7 @@ export function parseHours(text: string): number | null {
   const typed = text.replace(/h\s*$/i, '').trim();
   const exact = /^(\d{1,3}):([0-5]\d)$/.exec(typed);
   if (exact) return Number(exact[1]) * HOUR + Number(exact[2]);
-  const hundredths = parseHundredths(typed);
+  const hundredths = typed.includes('€') ? null : parseHundredths(typed);
   return hundredths === null ? null : Math.round((hundredths * HOUR) / 100);
 }
 

@@ -29,15 +29,20 @@ export function weekWarnings(
   const week = weekOf(monday);
   const work = entries.filter(isCounted).sort(byStart).flatMap(workedSpans);
   const warnings: Warning[] = [];
+  // A split day can be two shifts, and still gets each warning once.
+  const warn = (code: Warning['code'], date: LocalDate): void => {
+    const isKnown = warnings.some((each) => each.code === code && each.date === date);
+    if (!isKnown) warnings.push({ code, date });
+  };
   for (const shift of shiftsOf(work, rules)) {
     const { date } = calendar.dayAt(shift.start);
     if (!isWithin(date, week)) continue;
-    if (lacksBreak(shift, rules)) warnings.push({ code: 'break', date });
-    if (!shift.rested) warnings.push({ code: 'daily_rest', date });
+    if (lacksBreak(shift, rules)) warn('break', date);
+    if (!shift.rested) warn('daily_rest', date);
   }
   const rests = [{ start: -Infinity, end: work[0]?.start ?? Infinity }, ...restsAfter(work)];
   if (!rests.some((rest) => isWeeklyRest(rest, calendar.spanOf(week), rules))) {
-    warnings.push({ code: 'weekly_rest', date: monday });
+    warn('weekly_rest', monday);
   }
   return warnings;
 }
