@@ -3,7 +3,8 @@ import {
   type Entry,
   type EntryHistory,
   entryParts,
-  isLocked,
+  needsAttention,
+  needsReason,
   type User,
 } from '@worktime/domain';
 import { type ReactNode, useState } from 'react';
@@ -13,7 +14,7 @@ import { useWords } from '../ui/words.ts';
 import { Sheet } from '../workspace/frames.tsx';
 import type { ScreenProps } from '../workspace/navigation.ts';
 import { Loaded, useRemote } from '../workspace/remote.tsx';
-import { useWorkspace } from '../workspace/workspace.ts';
+import { useNow, useWorkspace } from '../workspace/workspace.ts';
 import { describePart } from './describe.ts';
 import { EntryBadges } from './EntryBadges.tsx';
 import { EntryEditor } from './EntryEditor.tsx';
@@ -63,10 +64,12 @@ function EntryDetails({
   const words = useWords();
   const { t } = words;
   const workspace = useWorkspace();
+  const now = useNow();
   const subtitle = useOthersName(entry.userId);
   // Decided once, so that a submit from another device does not take a form from under the fingers.
   const [isEditing, setEditing] = useState(
-    entry.userId === workspace.user.id && !isLocked(entry) && !entry.removed,
+    !entry.removed &&
+      (!needsReason(entry, { actor: workspace.user }) || needsAttention(entry, now)),
   );
   const above = (
     <>

@@ -1,4 +1,5 @@
 import {
+  addDays,
   checkOversight,
   contractOn,
   HOUR,
@@ -14,7 +15,15 @@ import { Band, Banner, ListRow } from '../ui/Band.tsx';
 import { Button } from '../ui/Button.tsx';
 import { confirm } from '../ui/confirm.tsx';
 import { showToast } from '../ui/feedback.ts';
-import { ChoiceField, DateField, HoursField, MoneyField, read, TextField } from '../ui/fields.tsx';
+import {
+  CheckboxField,
+  ChoiceField,
+  DateField,
+  HoursField,
+  MoneyField,
+  read,
+  TextField,
+} from '../ui/fields.tsx';
 import { Form, Submit } from '../ui/Form.tsx';
 import { Row } from '../ui/Layout.tsx';
 import { useWords } from '../ui/words.ts';
@@ -78,15 +87,29 @@ function PersonForm({ person }: { person: User }): ReactNode {
     weeklyContractHours: format.decimalHours(weeklyMinutes),
     dailyContractHours: dailyMinutes ? format.decimalHours(dailyMinutes) : '',
     validFrom: format.typedDate(today),
+    keepsDefault: false,
   };
   const form = useForm({ values: shown, resetOptions: { keepDirtyValues: true } });
   const leave = useLeaving(form);
+  // A first contract covers all earlier work too, which is wrong for someone whose hours really change.
+  const { dirtyFields } = form.formState;
+  const isFirstContract =
+    person.contracts.length === 0 &&
+    (dirtyFields.weeklyContractHours ?? dirtyFields.dailyContractHours);
 
   const save = async (typed: typeof shown): Promise<void> => {
     // Only what was changed is sent, so that renaming someone does not start a new wage period.
     const changed = <Value,>(name: keyof typeof shown, value: Value): Value | undefined =>
       typed[name] === shown[name] ? undefined : value;
     const daily = parseHours(typed.dailyContractHours);
+    const validFrom = read(parseDate(typed.validFrom, today));
+    if (isFirstContract && typed.keepsDefault) {
+      const before = {
+        weeklyContractHours: weeklyMinutes / HOUR,
+        validFrom: addDays(validFrom, -1),
+      };
+      await send(`PATCH /users/${person.id}`, before);
+    }
     await send(`PATCH /users/${person.id}`, {
       displayName: changed('displayName', typed.displayName),
       role: changed('role', typed.role),
@@ -99,7 +122,7 @@ function PersonForm({ person }: { person: User }): ReactNode {
         read(parseHours(typed.weeklyContractHours)) / HOUR,
       ),
       dailyContractHours: changed('dailyContractHours', daily ? daily / HOUR : null),
-      validFrom: parseDate(typed.validFrom, today),
+      validFrom,
     });
     showToast(t('common.saved'));
     leave();
@@ -149,6 +172,12 @@ function PersonForm({ person }: { person: User }): ReactNode {
           hint={t('team.validFromHint')}
           today={today}
         />
+        {isFirstContract && (
+          <CheckboxField
+            name="keepsDefault"
+            label={t('team.keepsDefault', { hours: format.hours(weeklyMinutes) })}
+          />
+        )}
         <TimesheetLink person={person} />
         <TermsHistory person={person} canChange />
       </Sheet>

@@ -70,6 +70,10 @@ export const team = {
     'Earlier days keep their earlier value. The first value also covers all earlier work.',
     'Aiempien päivien arvo ei muutu. Ensimmäinen arvo koskee myös kaikkea aiempaa työtä.',
   ],
+  keepsDefault: [
+    'Before that day the contract was {{hours}} a week',
+    'Sitä ennen sopimus oli {{hours}} viikossa',
+  ],
   from: ['from {{date}}', '{{date}} alkaen'],
   removeTerms: ['Remove {{terms}}', 'Poista {{terms}}'],
   removeTermsQuestion: ['Remove {{terms}}?', 'Poistetaanko {{terms}}?'],
