@@ -151,3 +151,26 @@ test('an employee who opens a manager’s address is told that it is not theirs'
   await app.open('/team');
   await app.sees('Your role does not allow this.');
 });
+
+test('a manager adds an entry for someone, and finds it in the record of a typed period', async ({
+  world,
+  firm,
+}) => {
+  const app = await world.signedIn(firm.owner, WIDE);
+  await app.open('/team');
+  await app.press('Ville Worker');
+  await app.press('Open timesheet');
+  await app.press('Previous week');
+  await app.press('Add entry on Mon 4 Jan');
+  await app.fill({ Start: '8', End: '12', 'Reason for the correction': 'No phone that day' });
+  await app.press('Save');
+  await app.sees('Corrected');
+
+  await app.open('/reports');
+  await app.fill({ From: '5.1.' });
+  await app.field('To').focus();
+  await app.sees('No working time was recorded in this period.');
+  await app.choose('This year');
+  await expect(app.field('From')).toHaveValue('1.1.2027');
+  await expect(app.figure('Worked')).toContainText('4.0 h');
+});

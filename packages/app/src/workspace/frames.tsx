@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useRef } from 'react';
 import { type FieldValues, useFormState, type UseFormReturn } from 'react-hook-form';
 import { Platform } from 'react-native';
@@ -39,11 +39,15 @@ export function Sheet({
 }: Pick<PageProps, 'title' | 'subtitle' | 'footer' | 'children'>): ReactNode {
   const go = useGo();
   const isWide = useIsWide();
+  const isFocused = useIsFocused();
+  // A dialog floats over every screen, so it must step aside for one that it has opened.
   if (useSheetsAreDialogs())
     return (
-      <Dialog {...props} onClose={go.back}>
-        {children}
-      </Dialog>
+      isFocused && (
+        <Dialog {...props} onClose={go.back}>
+          {children}
+        </Dialog>
+      )
     );
   return (
     <Page {...props} onBack={go.back} narrow reachesBottom>
