@@ -125,7 +125,7 @@ export const test = base.extend({
       },
       async mailTo(address) {
         const folder = join(server.settings.dataDir, 'mail');
-        const names = (await readdir(folder).catch(() => [])).sort();
+        const names = (await readdir(folder).catch(() => [])).sort((a, b) => a.localeCompare(b));
         const mails = await Promise.all(
           names.map(async (name) => simpleParser(await readFile(join(folder, name)))),
         );

@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
 import { createServer, request } from 'node:http';
 import { local } from '../../packages/domain/src/testing/time.ts';
 import { expect, test } from './fixtures.ts';
@@ -80,10 +80,10 @@ test('a new version is taken without losing the queue', async ({
 }) => {
   // A proxy plays the part of an upgraded server, whose service worker differs, and of a broken /sync.
   const state = { isUpgraded: false, syncIsDown: false };
-  const proxy = createServer(async (incoming, outgoing) => {
+  const proxy = createServer((incoming, outgoing) => {
     if (state.syncIsDown && incoming.url === '/sync') return outgoing.writeHead(502).end();
     if (state.isUpgraded && incoming.url === '/app/service-worker.js') {
-      const script = await readFile('packages/app/dist/service-worker.js', 'utf8');
+      const script = readFileSync('packages/app/dist/service-worker.js', 'utf8');
       return outgoing
         .writeHead(200, { 'Content-Type': 'text/javascript' })
         .end(`${script}\n// The next version`);
@@ -106,9 +106,9 @@ test('a new version is taken without losing the queue', async ({
     await app.press('Clock in');
     await app.sees(/Your changes are kept on this device/);
 
-    await app.page.evaluate(
-      async () => void (await (await navigator.serviceWorker.ready).update()),
-    );
+    await app.page.evaluate(async () => {
+      await (await navigator.serviceWorker.ready).update();
+    });
     await Promise.all([app.page.waitForEvent('load'), app.press('Update')]);
     await app.sees('At work since 07:00');
     await app.sees('Pending sync');

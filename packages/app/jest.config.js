@@ -1,3 +1,4 @@
+/** @param {'ios' | 'android'} platform */
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,

@@ -14,7 +14,7 @@ beforeAll(async () => {
   globalThis.fetch = (...request) =>
     network.isUp ? nodeFetch(...request) : Promise.reject(new TypeError('Network request failed'));
   // The engine retries for ever, which would keep Jest from ending.
-  const { after } = device;
+  const after = device.after.bind(device);
   device.after = (ms, run) => timers[timers.push(after(ms, run)) - 1];
 });
 

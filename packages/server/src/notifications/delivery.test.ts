@@ -9,7 +9,8 @@ const listen = (server) => new Promise((done) => server.listen(0, '127.0.0.1', d
 
 // A stand-in for Expo's push service. Its library reads the address once, so the server is imported after it.
 const pushes = [];
-const expo = createServer(async (request, response) => {
+const expo = createServer((request, response) => void answerAsExpo(request, response));
+async function answerAsExpo(request, response) {
   const body = await json(request);
   const dead = { status: 'error', message: 'Gone', details: { error: 'DeviceNotRegistered' } };
   if (body.ids)
@@ -22,7 +23,7 @@ const expo = createServer(async (request, response) => {
       data: body.map(({ to }) => (to.includes('dead') ? dead : { status: 'ok', id: randomUUID() })),
     }),
   );
-});
+}
 await listen(expo);
 process.env.EXPO_BASE_URL = `http://127.0.0.1:${expo.address().port}`;
 const { sharedServer } = await import('../testing/shared.ts');
@@ -36,9 +37,11 @@ const smtp = new SMTPServer({
   disabledCommands: ['STARTTLS', 'AUTH'],
   disableReverseLookup: true,
   onData: (stream, _session, done) =>
-    void simpleParser(stream).then((mail) =>
-      refuseOnce.delete(mail.subject) ? done(new Error('Busy')) : done(void mails.push(mail)),
-    ),
+    simpleParser(stream, (_error, mail) => {
+      const isRefused = refuseOnce.delete(mail.subject);
+      if (!isRefused) mails.push(mail);
+      done(isRefused ? new Error('Busy') : null);
+    }),
 });
 await listen(smtp);
 const server = sharedServer(() => ({ smtpUrl: `smtp://127.0.0.1:${smtp.server.address().port}` }));
