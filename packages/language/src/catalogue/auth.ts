@@ -49,7 +49,7 @@ export const auth = {
   newHere: ['New here?', 'Oletko uusi käyttäjä?'],
   create: ['Create an organisation', 'Luo yritystili'],
   organisationName: ['Organisation’s name', 'Yrityksen nimi'],
-  industry: ['Industry', 'Toimiala'],
+  industry: ['Field of work', 'Toimiala'],
   industryHint: [
     'Work types to start with: {{workTypes}}. A place of work is called “{{site}}”.',
     'Valmiit työlajit: {{workTypes}}. Työskentelypaikan nimitys on ”{{site}}”.',

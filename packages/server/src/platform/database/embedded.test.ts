@@ -31,3 +31,26 @@ test('each commit reaches the disk, a second server is refused, and the data sur
   await reopened.close();
   expect(rows).toHaveLength(3);
 });
+
+test('upkeep vacuums and checkpoints by itself', async () => {
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  const database = await openEmbedded(folder, createLog());
+  const state = async () => {
+    let rows;
+    await database.setUp(async (db) => {
+      ({ rows } =
+        await db.execute(`select reltuples::int as counted, checkpoint_lsn::text as checkpoint
+        from pg_class, pg_control_checkpoint() where relname = 'magic_links'`));
+    });
+    return rows[0];
+  };
+  const before = await state();
+  vi.advanceTimersByTime(10 * 60_000);
+  await expect
+    .poll(state, { timeout: 30_000 })
+    .not.toMatchObject({ checkpoint: before.checkpoint });
+  // A table's row count is -1 until it has been vacuumed.
+  expect([before.counted, (await state()).counted]).toEqual([-1, 0]);
+  await database.close();
+  vi.useRealTimers();
+});
