@@ -16,6 +16,9 @@ import {
 import { type Column, PdfDocument, type Row } from '../platform/files/pdf.ts';
 import type { FileBytes } from '../platform/files/render.ts';
 
+/** In characters: about three lines of the details column. */
+const LONGEST_IN_COLUMN = 100;
+
 export function recordPdf(record: WorkingTimeRecord, words: Words): Promise<FileBytes> {
   const { t, format } = words;
   const title = t('record.title');
@@ -118,20 +121,25 @@ function hoursOf(
     { title: t('record.status'), width: 54 },
     { title: t('record.details') },
   ];
-  const rows = (person.rows ?? []).map((row): Row => ({
-    cells: [
-      record.from.slice(0, 4) === record.to.slice(0, 4)
-        ? format.day(row.date)
-        : format.date(row.date),
-      `${format.time(row.start)}–${describeRowEnd(row, words)}`,
-      row.breakMinutes ? format.exactHours(row.breakMinutes) : '',
-      ...hourCells(row.minutes, row.emergency ? row.minutes.worked : 0, words),
-      '',
-      describeRowStatus(row, words),
-      describeRowDetails(row, record, words),
-    ],
-    style: row.minutes.worked === 0 ? 'faint' : undefined,
-  }));
+  const rows = (person.rows ?? []).map((row): Row => {
+    const details = describeRowDetails(row, record, words);
+    const fits = details.length <= LONGEST_IN_COLUMN;
+    return {
+      cells: [
+        record.from.slice(0, 4) === record.to.slice(0, 4)
+          ? format.day(row.date)
+          : format.date(row.date),
+        `${format.time(row.start)}–${describeRowEnd(row, words)}`,
+        row.breakMinutes ? format.exactHours(row.breakMinutes) : '',
+        ...hourCells(row.minutes, row.emergency ? row.minutes.worked : 0, words),
+        '',
+        describeRowStatus(row, words),
+        fits ? details : '',
+      ],
+      below: fits ? undefined : details,
+      style: row.minutes.worked === 0 ? 'faint' : undefined,
+    };
+  });
   const totals = hourCells(person.minutes, person.emergencyMinutes, words, '0:00');
   pdf.table(columns, [...rows, { cells: [t('record.total'), '', '', ...totals], style: 'total' }]);
   for (const caveat of describeCaveats(person, words)) pdf.paragraph(caveat);

@@ -13,6 +13,8 @@ export interface Column {
 
 export interface Row {
   cells: string[];
+  /** Text too long for a column. It goes under the cells, across the table. */
+  below?: string;
   style?: 'total' | 'faint';
 }
 
@@ -77,7 +79,8 @@ export class PdfDocument {
     const pdf = this.#pdf.addPage();
     this.#pages += 1;
     const [left, right] = this.#letterhead.header;
-    this.#margin([subject ? `${left} · ${subject}` : left, right], 26);
+    // The subject comes first, since a long line loses its end.
+    this.#margin([subject ? `${subject} · ${left}` : left, right], 26);
     this.#margin(this.#letterhead.footer(this.#pages), pdf.page.height - 30);
     this.#rule(40, colours.accent, 1);
     this.#y = TOP;
@@ -114,26 +117,22 @@ export class PdfDocument {
       void pdf.font(row.style === 'total' ? 'bold' : 'regular', TABLE_TEXT);
     setFont();
     const cells = columns.map(({ width, align }, index) => {
-      const text = (row.cells[index] ?? '').replaceAll(/[\t\r\n]+/g, ' ');
+      const text = withoutLineBreaks(row.cells[index]);
       const room = width - 2 * CELL_PADDING;
       const textWidth = pdf.widthOfString(text);
       // Wrapping is slow, and nearly every cell fits on one line.
       const height = textWidth > room ? pdf.heightOfString(text, { width: room }) : LINE_HEIGHT;
       return { text, width, room, align, textWidth, height };
     });
-    const height = Math.max(...cells.map((cell) => cell.height)) + 2 * CELL_PADDING;
+    const tableWidth = columns.reduce((sum, { width }) => sum + width, 0);
+    const cellsHeight = Math.max(...cells.map((cell) => cell.height)) + 2 * CELL_PADDING;
+    const below = withoutLineBreaks(row.below);
+    const across = { width: tableWidth - 2 * CELL_PADDING };
+    const height = cellsHeight + (below ? pdf.heightOfString(below, across) + CELL_PADDING : 0);
     if (this.#makeRoom(height) && header) this.#row(columns, header);
 
     setFont();
-    if (row.style === 'total')
-      pdf
-        .rect(
-          MARGIN,
-          this.#y,
-          columns.reduce((sum, { width }) => sum + width, 0),
-          height,
-        )
-        .fill(colours.band);
+    if (row.style === 'total') pdf.rect(MARGIN, this.#y, tableWidth, height).fill(colours.band);
     pdf.fillColor(row.style === 'faint' ? colours.faint : colours.ink);
     let x = MARGIN + CELL_PADDING;
     const y = this.#y + CELL_PADDING;
@@ -142,8 +141,9 @@ export class PdfDocument {
       else if (text) pdf.text(text, align ? x + room - textWidth : x, y, { lineBreak: false });
       x += width;
     }
+    if (below) pdf.text(below, MARGIN + CELL_PADDING, this.#y + cellsHeight, across);
     this.#y += height;
-    this.#rule(this.#y, colours.rule, 0.5, x - CELL_PADDING);
+    this.#rule(this.#y, colours.rule, 0.5, MARGIN + tableWidth);
   }
 
   #flow(
@@ -181,4 +181,9 @@ export class PdfDocument {
   #rule(y: number, colour: string, thickness: number, until = MARGIN + this.#width): void {
     this.#pdf.moveTo(MARGIN, y).lineTo(until, y).lineWidth(thickness).stroke(colour);
   }
+}
+
+/** A row is never split between pages, so its text must not grow taller than one. */
+function withoutLineBreaks(text = ''): string {
+  return text.replaceAll(/[\t\n\v\f\r\u0085\u2028\u2029]+/g, ' ');
 }
