@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, type Instant, minutesBetween, Refusal, type User } from '@worktime/domain';
-import { and, eq, isNull } from 'drizzle-orm';
+import { DAY, fromMinute, type Instant, Refusal, toMinute, type User } from '@worktime/domain';
+import { and, eq, gte, isNull, type SQL } from 'drizzle-orm';
 import { only, type Transaction } from '../platform/database/database.ts';
 import type { Services } from '../platform/services.ts';
 import { users } from '../team/tables.ts';
@@ -21,6 +21,16 @@ export const sessionUser = {
   role: users.role,
   active: users.active,
 };
+
+/** Neither signed out nor expired. */
+export function isSignedIn(now: Instant): SQL | undefined {
+  const daysAgo = (days: number): Instant => fromMinute(toMinute(now) - days * DAY);
+  return and(
+    isNull(sessions.revokedAt),
+    gte(sessions.refreshedAt, daysAgo(IDLE_DAYS)),
+    gte(sessions.createdAt, daysAgo(LIFETIME_DAYS)),
+  );
+}
 
 /** The transaction must be in the user's organisation. */
 export async function openSession(
@@ -43,13 +53,14 @@ export function rotateSession(token: RefreshToken, services: Services): Promise<
   const now = services.now();
   const itself = eq(sessions.id, token.sessionId);
   return services.database.transaction({ orgId: token.orgId }, async (tx) => {
-    const [session] = await tx.select().from(sessions).where(itself).for('update');
-    if (!session || session.revokedAt) return new Refusal('signed_out');
-    const expired =
-      minutesBetween(session.refreshedAt, now) > IDLE_DAYS * DAY ||
-      minutesBetween(session.createdAt, now) > LIFETIME_DAYS * DAY;
+    const [session] = await tx
+      .select()
+      .from(sessions)
+      .where(and(itself, isSignedIn(now)))
+      .for('update');
+    if (!session) return new Refusal('signed_out');
     const behind = session.counter - token.counter;
-    if (expired || (behind !== 0 && behind !== 1)) {
+    if (behind !== 0 && behind !== 1) {
       // Returned and not thrown, so that the revocation commits.
       await revokeSession(tx, token.sessionId, now);
       return new Refusal('signed_out');

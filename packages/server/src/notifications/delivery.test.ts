@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 
 const listen = (server) => new Promise((done) => server.listen(0, '127.0.0.1', done));
 
@@ -28,7 +28,8 @@ await listen(expo);
 process.env.EXPO_BASE_URL = `http://127.0.0.1:${expo.address().port}`;
 const { sharedServer } = await import('../testing/shared.ts');
 const { action } = await import('../testing/person.ts');
-const { checkPushReceipts } = await import('./push.ts');
+const { checkPushReceipts, pushNotification } = await import('./push.ts');
+const { notify } = await import('./store.ts');
 const { remindOfTimers } = await import('./timer-reminder.ts');
 
 const mails = [];
@@ -102,4 +103,77 @@ test('a timer is reminded of once, at 16 hours', async () => {
     counts.push((await owner.ok('GET /notifications')).items.length);
   }
   expect(counts).toEqual([0, 1, 1]);
+});
+
+const news = (by) => ({ kind: 'week_approved', monday: '2027-01-11', by });
+const tell = ({ id, orgId }, by, afterwards = () => {}) =>
+  server.services.database.transaction({ orgId }, async (tx) => {
+    await notify(
+      { tx, services: server.services, now: server.clock.now },
+      { userId: id, news: news(by) },
+    );
+    afterwards();
+  });
+
+test('news of a change that rolls back is neither listed nor queued', async () => {
+  const owner = await server.firm();
+  const jobs = () =>
+    server.query(`select name from pgboss.job where data->>'orgId' = '${owner.orgId}'`);
+  const failing = tell(owner, 'A', () => {
+    throw new Error('Rolled back');
+  });
+  await expect(failing).rejects.toThrow('Rolled back');
+  expect([(await owner.ok('GET /notifications')).items, await jobs()]).toEqual([[], []]);
+  await tell(owner, 'A');
+  expect(await jobs()).toHaveLength(2);
+});
+
+test('the list is newest first and in pages, and reading it marks only one’s own', async () => {
+  const owner = await server.firm();
+  const worker = await owner.hire();
+  for (const by of ['A', 'B']) await tell(owner, by);
+  await tell(worker, 'C');
+  await owner.ok('POST /notifications/read');
+  const { items, next } = await owner.ok('GET /notifications?limit=1');
+  expect(items).toMatchObject([{ news: news('B'), readAt: server.clock.now }]);
+  expect(await owner.ok(`GET /notifications?after=${next}`)).toMatchObject({
+    items: [{ news: news('A') }],
+    next: null,
+  });
+  expect((await worker.ok('GET /notifications')).items).toMatchObject([{ readAt: null }]);
+});
+
+test('a phone’s token passes to its next user, and goes at sign-out', async () => {
+  const owner = await server.firm();
+  const worker = await owner.hire();
+  for (const person of [owner, worker])
+    await person.ok('POST /notifications/push-token', { token: 'ExponentPushToken[shared]' });
+  expect([await tokensOf(owner), await tokensOf(worker)]).toEqual([0, 1]);
+  await worker.ok('POST /auth/logout', { refreshToken: worker.refreshToken });
+  expect(await tokensOf(worker)).toBe(0);
+});
+
+test('nothing is pushed to a phone whose sign-in has expired', async () => {
+  const owner = await server.firm();
+  await owner.ok('POST /notifications/push-token', { token: 'ExponentPushToken[old]' });
+  server.setTime('2027-03-01T10:00Z');
+  await owner.ok('POST /notifications/push-token', { token: 'ExponentPushToken[new]' });
+  await tell(owner, 'A');
+  const [{ id }] = (await owner.ok('GET /notifications')).items;
+  await pushNotification.run({ orgId: owner.orgId, id }, server.services);
+  const receivers = pushes.map(({ to }) => to);
+  expect(receivers).toContain('ExponentPushToken[new]');
+  expect(receivers).not.toContain('ExponentPushToken[old]');
+});
+
+test('an invite’s code and a sign-in link arrive over SMTP, and both work', async () => {
+  const owner = await server.firm();
+  const mailed = (email, pattern) =>
+    vi.waitUntil(() => mails.find(({ to }) => to.text === email)?.text.match(pattern)[0], patience);
+  await owner.ok('POST /invites', { email: 'new@example.com', role: 'employee' });
+  await owner.ok('POST /auth/magic', { email: owner.email });
+  const inviteCode = await mailed('new@example.com', /(?<=code=)[\w-]+/);
+  expect((await owner.ok('POST /auth/invitation', { inviteCode })).email).toBe('new@example.com');
+  const token = await mailed(owner.email, /(?<=token=)[\w-]+/);
+  expect((await owner.ok('POST /auth/magic/verify', { token })).user.id).toBe(owner.id);
 });

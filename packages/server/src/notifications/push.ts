@@ -1,6 +1,7 @@
-import { pathOfNews } from '@worktime/domain';
+import { type Instant, pathOfNews } from '@worktime/domain';
 import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import { Expo, type ExpoPushReceipt, type ExpoPushTicket } from 'expo-server-sdk';
+import { isSignedIn } from '../auth/sessions.ts';
 import { sessions } from '../auth/tables.ts';
 import type { Transaction } from '../platform/database/database.ts';
 import type { Job } from '../platform/jobs.ts';
@@ -24,20 +25,20 @@ export async function savePushToken(
   await tx.update(sessions).set({ pushToken: token }).where(eq(sessions.id, sessionId));
 }
 
-async function pushTokensOf(tx: Transaction, userId: string): Promise<string[]> {
+async function pushTokensOf(tx: Transaction, userId: string, now: Instant): Promise<string[]> {
   const devices = await tx
     .select({ token: sessions.pushToken })
     .from(sessions)
-    .where(and(eq(sessions.userId, userId), isNotNull(sessions.pushToken)));
+    .where(and(eq(sessions.userId, userId), isNotNull(sessions.pushToken), isSignedIn(now)));
   return devices.flatMap(({ token }) => token ?? []);
 }
 
 export const pushNotification: Job<NotificationKey> = {
   name: 'push-notification',
-  async run({ orgId, id }, { database, jobs }) {
+  async run({ orgId, id }, { database, jobs, now }) {
     const { message, tokens } = await database.transaction({ orgId }, async (tx) => {
       const found = await readMessage(tx, id);
-      return { message: found, tokens: found ? await pushTokensOf(tx, found.userId) : [] };
+      return { message: found, tokens: found ? await pushTokensOf(tx, found.userId, now()) : [] };
     });
     // A phone has already shown its own reminder of a forgotten timer.
     if (!message || message.news.kind === 'timer_running' || tokens.length === 0) return;
