@@ -19,7 +19,9 @@ const environment = type({
   HOST: "string = '127.0.0.1'",
   DATA_DIR: "string = 'data'",
   'DATABASE_URL?': type(/^postgres(ql)?:\/\//).describe('a postgres:// address'),
-  'PUBLIC_URL?': type(/^https?:\/\/[^/]+\/?$/).describe('an http(s):// address with no path'),
+  'PUBLIC_URL?': type(/^https?:\/\/[^/?#]+\/?$/)
+    .narrow((text) => URL.canParse(text))
+    .describe('an http(s):// address with no path'),
   'SMTP_URL?': type(/^smtps?:\/\//).describe('an smtp:// or smtps:// address'),
   'MAIL_FROM?': 'string',
   'DEV_APP_ORIGIN?': 'string.url',
