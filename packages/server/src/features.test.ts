@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { local } from '../../domain/src/testing/time.ts';
 import { routes } from './features.ts';
-import { newEmail, PASSWORD, Person } from './testing/person.ts';
+import { PASSWORD } from './testing/person.ts';
 import { sharedServer } from './testing/shared.ts';
 
 const server = sharedServer();
@@ -89,71 +89,111 @@ test('bad input names its fields, and every route is in the OpenAPI document', a
   expect(Object.values(paths).flatMap(Object.keys)).toHaveLength(routes.length);
 });
 
-test('a refresh token rotates, forgives a lost reply, and ends the session if an older one returns', async () => {
-  const owner = await server.firm();
-  const refresh = (refreshToken) => owner.send('POST /auth/refresh', { refreshToken });
-  const second = (await refresh(owner.refreshToken)).body.refreshToken;
-  expect((await refresh(owner.refreshToken)).body.refreshToken).toBe(second);
-  const third = (await refresh(second)).body.refreshToken;
-  expect((await refresh(owner.refreshToken)).status).toBe(401);
-  expect([(await refresh(third)).status, (await owner.send('GET /me')).status]).toEqual([401, 401]);
+test('every route that takes an id answers 404 to another firm’s', async () => {
+  const [owner, stranger] = [await server.firm(), await server.firm()];
+  const records = await recordsOf(owner);
+  for (const { method, path } of routes.filter((route) => route.path.includes(':id'))) {
+    const call = `${method} ${pathOf(path, records[path.split('/')[1]].id)}`;
+    const { status } = await stranger.call(call, method === 'GET' ? undefined : { reason: 'x' });
+    expect([call, status]).toEqual([call, 404]);
+  }
 });
 
-test('a leaver is out at the next request, and can join another firm with the same address', async () => {
-  const [owner, other] = [await server.firm(), await server.firm()];
-  const worker = await owner.hire();
-  const { code } = await other.ok('POST /invites', { email: worker.email, role: 'employee' });
-  const joining = {
-    email: worker.email,
+test('no input, however odd, makes a route fail', async () => {
+  const owner = await server.firm();
+  const records = await recordsOf(owner);
+  const day = '2027-01-11';
+  // Each request is a valid one with one field spoiled, so that it gets past the other checks.
+  const valid = {
+    from: day,
+    to: day,
+    fromDate: day,
+    toDate: day,
+    monday: day,
+    validFrom: day,
+    start: '2027-01-13T08:00Z',
+    end: '2027-01-13T09:00Z',
+    sentAt: server.clock.now,
+    email: 'a@example.com',
     password: PASSWORD,
-    displayName: 'W',
+    inviteCode: 'x',
+    token: 'x',
     language: 'fi',
-    inviteCode: code.toLowerCase(),
+    name: 'x',
+    displayName: 'x',
+    comment: 'x',
+    version: 'x',
+    kind: 'wages',
+    type: 'sick',
+    userId: owner.id,
+    role: 'employee',
+    actions: [],
   };
-  expect((await worker.send('POST /auth/register', joining)).code).toBe('email_taken');
-  await owner.ok(`PATCH /users/${worker.id}`, { active: false });
-  expect((await worker.send('GET /me')).code).toBe('deactivated');
-  expect((await Person.register(server, joining)).orgId).toBe(other.orgId);
-  expect((await worker.send('POST /auth/register', { ...joining, email: newEmail() })).code).toBe(
-    'invite_invalid',
+  const odd = fc.oneof(
+    fc.constantFrom('', ' ', 'a\0b', '\uD800', '%', "'", '__proto__', 'x'.repeat(3000), owner.id),
+    fc.constantFrom('2000-01-03', '2999-12-30', '1970-01-01T00:00+23:00', '2999-12-31T23:59-23:00'),
+    fc.constantFrom(-1, 0, 0.001, 2 ** 31, 1e308, null, true, [], [{}], { toString: 1 }),
+    fc.jsonValue({ maxDepth: 2 }),
   );
-  expect((await owner.call(`PATCH /users/${worker.id}`, { active: true })).code).toBe(
-    'member_elsewhere',
-  );
+  const { paths } = await owner.ok('GET /openapi.json');
+  let seed = 0;
+  for (const { method, path } of routes) {
+    const { parameters, requestBody } =
+      paths[path.replaceAll(/:(\w+)/g, '{$1}')][method.toLowerCase()];
+    const inBody = Object.keys(requestBody?.content['application/json'].schema.properties ?? {});
+    for (const field of [...parameters.map(({ name }) => name), ...inBody]) {
+      for (const value of await fc.sample(odd, { seed: seed++, numRuns: 8 })) {
+        const input = { ...valid, id: records[path.split('/')[1]]?.id, [field]: value };
+        const text = (name) =>
+          encodeURIComponent(
+            (typeof input[name] === 'string'
+              ? input[name]
+              : JSON.stringify(input[name])
+            ).toWellFormed(),
+          );
+        const query = Object.keys(input)
+          .filter((name) => name !== 'id')
+          .map((name) => `${name}=${text(name)}`)
+          .join('&');
+        const call = `${method} ${path.replaceAll(/:(\w+)/g, (_, name) => text(name))}`;
+        const { status } = await (method === 'GET'
+          ? owner.call(`${call}?${query}`)
+          : owner.call(call, input));
+        expect(status, `${call} with ${field} = ${text(field)}`).toBeLessThan(500);
+      }
+    }
+  }
 });
 
-test('of parallel requests, one gets the last seat and one gets an overlapping time', async () => {
-  const owner = await server.firm({ tier: 'simple' });
-  await owner.hire();
-  const codes = async (call) =>
-    (await Promise.all([1, 2, 3, 4, 5].map(call))).map(({ code }) => code).filter(Boolean);
-  expect(
-    await codes(() => owner.call('POST /invites', { email: newEmail(), role: 'employee' })),
-  ).toEqual(Array(4).fill('tier_limit'));
-  const times = { start: local('2027-01-11 08:00'), end: local('2027-01-11 12:00') };
-  expect(await codes(() => owner.call('POST /entries', times))).toEqual(Array(4).fill('overlap'));
+test('a body over the limit is refused, and a refusal speaks the caller’s language', async () => {
+  const large = await server.anonymous().send('POST /auth/login', ' '.repeat(8 * 1024 * 1024 + 1));
+  expect([large.status, large.code]).toEqual([413, 'too_large']);
+  const finn = await server.firm({}, { language: 'fi' });
+  const message = async (person, language) =>
+    (await person.send('POST /auth/login', {}, { 'Accept-Language': language })).body.error.message;
+  const inFinnish = await message(server.anonymous(), 'fi-FI,fi;q=0.9');
+  expect(inFinnish).not.toBe(await message(server.anonymous(), 'en'));
+  expect((await finn.send('POST /entries', {})).body.error.message).toBe(inFinnish);
 });
 
-test('approval names the version seen, locks the entries, and is not a manager’s own to give', async () => {
-  const owner = await server.firm();
-  const manager = await owner.hire({}, 'manager');
-  const { id } = await manager.work('2027-01-11 08:00', '12:00');
-  const { version } = await manager.ok('POST /weeks/2027-01-11/submit');
-  expect((await manager.decide('approve', manager, '2027-01-11')).status).toBe(403);
-  await owner.ok(`PATCH /entries/${id}`, { note: 'Checked', reason: 'Asked' });
-  expect(
-    (await owner.call('POST /weeks/2027-01-11/approve', { userId: manager.id, version })).code,
-  ).toBe('week_changed');
-  expect((await owner.decide('approve', manager, '2027-01-11')).body.status).toBe('approved');
-  expect((await manager.call(`PATCH /entries/${id}`, { note: 'Mine', reason: 'x' })).code).toBe(
-    'locked',
-  );
+test('/health answers, and tells that mail is not set up', async () => {
+  expect(await server.anonymous().ok('GET /health')).toEqual({ status: 'ok', mail: false });
 });
 
-test('a list comes in pages that miss nothing', async () => {
-  const owner = await server.firm();
-  for (const day of [11, 12, 13]) await owner.work(`2027-01-${day} 08:00`, '12:00');
-  const first = await owner.ok(`GET /entries?${january}&limit=2`);
-  const second = await owner.ok(`GET /entries?${january}&limit=2&after=${first.next}`);
-  expect([[...first.items, ...second.items], second.next]).toEqual([await owner.entries(), null]);
-});
+/** One record of each kind, by the first part of its path. */
+async function recordsOf(owner) {
+  const worker = await owner.hire();
+  await owner.ok(`PATCH /users/${worker.id}`, { hourlyWageCents: 2000, validFrom: '2027-01-11' });
+  return {
+    users: worker,
+    entries: await owner.work('2027-01-11 08:00', '12:00'),
+    invites: await owner.ok('POST /invites', { email: 'b@example.com', role: 'employee' }),
+    customers: await owner.ok('POST /customers', { name: 'Kohde' }),
+    absences: await owner.ok('POST /absences', {
+      type: 'sick',
+      fromDate: '2027-01-12',
+      toDate: '2027-01-12',
+    }),
+    'work-types': await owner.ok('POST /work-types', { name: 'Asennus' }),
+  };
+}
